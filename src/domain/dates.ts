@@ -47,6 +47,10 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
+export function toIsoMonth(isoDate: string): string {
+  return isoDate.slice(0, 7);
+}
+
 export function getMonthIndex(isoDate: string): number {
   return dayjs(isoDate).month();
 }
@@ -54,4 +58,15 @@ export function getMonthIndex(isoDate: string): number {
 /** Formats an ISO date, a 'YYYY-MM' month or a timestamp. */
 export function formatDate(value: string, language: Language, style: DateStyle): string {
   return dayjs(value).locale(language).format(DATE_TEMPLATES[style]);
+}
+
+export function formatFileTimestamp(instant: Date | string): string {
+  return dayjs(instant).format('YYYY-MM-DD-HHmmss');
+}
+
+/** Returns the range from the earliest to the latest `date`, or null if `items` is empty. */
+export function findDateRange(items: { date: string }[]): DateRange | null {
+  const dates = [...new Set(items.map((item) => item.date))].sort();
+  const [start, end] = [dates[0], dates.at(-1)];
+  return start && end ? { start, end } : null;
 }

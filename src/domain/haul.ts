@@ -6,9 +6,11 @@ import { fromHijriDate, toHijriDate } from './hijri';
 /** A haul year, and the haul reminder, start this many days before the haul date. */
 export const HAUL_LEAD_DAYS = 30;
 
+export const MAX_HIJRI_DAY = 30;
+
 export const haulSchema = v.object({
   month: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(12)),
-  day: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(30)),
+  day: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_HIJRI_DAY)),
   /** The Hijri year in which the haul first completes. */
   firstYear: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(9000)),
 });

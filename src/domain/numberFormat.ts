@@ -18,9 +18,17 @@ export function formatDecimal(decimal: string, language: Language): string {
   return fraction ? groupedInteger + SEPARATORS[language].decimal + fraction : groupedInteger;
 }
 
+export function formatPercentage(rate: string, language: Language): string {
+  return `${formatDecimal(new Big(rate).times(100).toFixed(), language)}%`;
+}
+
 /** Formats `decimal` for editing: no grouping, so that Backspace removes exactly one digit. */
 export function formatEditableDecimal(decimal: string, language: Language): string {
   return decimal.replace('.', SEPARATORS[language].decimal);
+}
+
+export function formatEditableMoney(minorUnits: number, currency: CurrencyCode, language: Language): string {
+  return formatEditableDecimal(toMajorUnits(minorUnits, currency), language);
 }
 
 /** Formats money without its currency. A zero fraction is omitted. */

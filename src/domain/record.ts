@@ -26,7 +26,7 @@ export function findTextError(text: string, maxLength: number): TextError | null
   return text.includes('\0') ? 'unstorableCharacter' : null;
 }
 
-function createTextSchema(maxLength: number): v.GenericSchema<string> {
+export function createTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.custom<string>((value) => typeof value === 'string' && findTextError(value, maxLength) === null);
 }
 
@@ -72,4 +72,12 @@ export function duplicateRecord(record: GivingRecord, currentDate: string): Reco
     date: currentDate,
     calcSnapshotId: null,
   };
+}
+
+export function createRecord(draft: RecordDraft, id: string, timestamp: string): GivingRecord {
+  return { ...draft, id, createdAt: timestamp, updatedAt: timestamp };
+}
+
+export function getFirstLine(text: string): string {
+  return text.split('\n', 1).join('');
 }

@@ -5,6 +5,10 @@ import type { Category } from './record';
 export type Total = { amount: bigint; count: number };
 export type CurrencyTotal = Total & { currency: CurrencyCode };
 export type CategoryTotal = CurrencyTotal & { category: Category };
+/** `month` is 'YYYY-MM'. */
+export type MonthTotal = CategoryTotal & { month: string };
+/** `category` is that of the recipient's largest record. */
+export type RecipientTotal = CategoryTotal & { recipient: string | null };
 
 /** The totals of one currency. */
 export type Summary = CurrencyTotal & { byCategory: Record<Category, Total> };

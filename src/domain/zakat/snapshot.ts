@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { currencySchema } from '../currency';
 import { isoDateSchema, timestampSchema } from '../dates';
-import { idSchema, type ZakatType } from '../record';
+import { idSchema } from '../record';
 import { agriculturalInputsSchema } from './agricultural';
 import { businessInputsSchema } from './business';
 import { fitrInputsSchema } from './fitr';
@@ -21,7 +21,7 @@ const calculationSchema = v.variant('type', [
 ]);
 
 export type Calculation = v.InferOutput<typeof calculationSchema>;
-export type CalculationInputs<Type extends ZakatType> = Extract<Calculation, { type: Type }>['inputs'];
+export type InputsByType = { [Variant in Calculation as Variant['type']]: Variant['inputs'] };
 
 export const calcSnapshotSchema = v.intersect([
   v.object({ id: idSchema, date: isoDateSchema, createdAt: timestampSchema }),
