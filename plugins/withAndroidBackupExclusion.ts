@@ -1,0 +1,42 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { AndroidConfig, withAndroidManifest, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+
+const RESOURCE_NAME = 'data_extraction_rules';
+
+const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `    <exclude domain="${domain}" path="." />`)
+  .join('\n');
+
+const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUSIONS}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUSIONS}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+const withRulesResource: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const outputDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      await mkdir(outputDirectory, { recursive: true });
+      await writeFile(path.join(outputDirectory, `${RESOURCE_NAME}.xml`), RULES_XML);
+      return modConfig;
+    },
+  ]);
+
+/** From Android 12, allowBackup="false" does not stop device-to-device transfer. These rules do. */
+const withAndroidBackupExclusion: ConfigPlugin = (config) =>
+  withAndroidManifest(withRulesResource(config), (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
+    return modConfig;
+  });
+
+export default withAndroidBackupExclusion;
