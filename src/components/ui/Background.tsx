@@ -1,0 +1,32 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '@/theme/theme';
+
+/** Fills the window, and keeps its children below the status bar. */
+export function Background({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  return (
+    <View
+      style={[styles.container, { backgroundColor: colors.background, paddingTop: useSafeAreaInsets().top }]}
+    >
+      <LinearGradient
+        colors={colors.gradientTop}
+        start={{ x: 0.1, y: 0 }}
+        end={{ x: 0.9, y: 0.7 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient
+        colors={colors.gradientBottom}
+        start={{ x: 0, y: 1 }}
+        end={{ x: 0.8, y: 0.3 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+export function useAppStateChange(listener: (appState: AppStateStatus) => void): void {
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', handleChange);
+    return () => subscription.remove();
+  }, []);
+}
+
+export function useIsAppActive(): boolean {
+  const [appState, setAppState] = useState(AppState.currentState);
+  useAppStateChange(setAppState);
+  return appState !== 'inactive' && appState !== 'background';
+}
