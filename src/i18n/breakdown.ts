@@ -98,9 +98,15 @@ export function getBreakdownRows(context: BreakdownContext, calculation: Calcula
       : [riceRow, ...getValueRows(context, calculation, people, inputs.amountPerPerson)];
   }
 
+  const baseRow = {
+    label: t(`breakdown.base.${type}`),
+    value: formatBaseValue(context, calculation, result.base),
+  };
+  if (result.nisab === '0') return [baseRow];
+
   const rate = type === 'agricultural' ? HARVEST_ZAKAT_RATES[inputs.irrigationType] : WEALTH_ZAKAT_RATE;
   const rows = [
-    { label: t(`breakdown.base.${type}`), value: formatBaseValue(context, calculation, result.base) },
+    baseRow,
     {
       label: getNisabLabel(context, calculation),
       value: formatThreshold(context, calculation, result.nisab),

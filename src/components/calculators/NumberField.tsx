@@ -7,16 +7,20 @@ import { TextField } from '@/components/ui/TextField';
 import type { NumberFieldState, PriceFieldState } from '@/hooks/calculators/useNumberField';
 import { useIsNarrow } from '@/hooks/useLayout';
 
+/** A longer value may not fit its field. */
+const MAX_VISIBLE_LENGTH = 15;
+
 type NumberFieldProps = { label: string; field: NumberFieldState; unit?: string; hint?: string };
 
 /** While focused, shows the text as typed with its value beneath. Otherwise shows the formatted value. */
 export function NumberField({ label, field, unit, hint }: NumberFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const hasValue = field.text.trim() !== '' && field.error === undefined;
+  const showsValueBeneath = hasValue && (isFocused || field.formattedValue.length > MAX_VISIBLE_LENGTH);
   return (
     <TextField
       label={label}
-      hint={isFocused && hasValue ? [field.formattedValue, unit].join(' ').trim() : hint}
+      hint={showsValueBeneath ? [field.formattedValue, unit].join(' ').trim() : hint}
       error={field.error}
       inputMode="decimal"
       placeholder={field.formattedValue}

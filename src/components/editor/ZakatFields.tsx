@@ -53,6 +53,7 @@ export function ZakatFields({ form, currency, pendingSnapshot }: ZakatFieldsProp
     <>
       <Field label={t('editor.zakatType')}>
         <ChipGroup
+          isGrid
           label={t('editor.zakatType')}
           options={[...typeOptions, { value: null, label: t('editor.otherType') }]}
           value={typeField.value}

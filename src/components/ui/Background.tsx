@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/theme/theme';
 
+const GLOW_EXTENT = [0, 0.68] as const;
+
 /** Fills the window, and keeps its children below the status bar. */
 export function Background({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
@@ -15,13 +17,15 @@ export function Background({ children }: { children: ReactNode }): ReactNode {
       <LinearGradient
         colors={colors.gradientTop}
         start={{ x: 0.1, y: 0 }}
-        end={{ x: 0.9, y: 0.7 }}
+        end={{ x: 0.9, y: 1 }}
+        locations={GLOW_EXTENT}
         style={StyleSheet.absoluteFill}
       />
       <LinearGradient
         colors={colors.gradientBottom}
         start={{ x: 0, y: 1 }}
-        end={{ x: 0.8, y: 0.3 }}
+        end={{ x: 1, y: 0 }}
+        locations={GLOW_EXTENT}
         style={StyleSheet.absoluteFill}
       />
       {children}

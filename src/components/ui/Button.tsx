@@ -50,7 +50,7 @@ export function Button({
       style={[
         styles.button,
         isSmall && styles.small,
-        styles[disabled && variant !== 'link' ? 'secondary' : variant],
+        styles[disabled && variant !== 'link' ? 'disabled' : variant],
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={getForegroundColor(colors, color)} />}
@@ -75,7 +75,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   small: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 14 },
   primary: { backgroundColor: colors.accent },
-  secondary: { backgroundColor: colors.mutedButton },
+  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.inputBackground },
+  disabled: { backgroundColor: colors.disabledButton },
   danger: { backgroundColor: colors.tones.danger.fill },
   link: { paddingHorizontal: 0 },
 }));

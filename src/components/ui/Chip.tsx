@@ -1,3 +1,4 @@
+import { useIsNarrow } from '@/hooks/useLayout';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { Pressable } from './Pressable';
 import { RadioButton, type RadioGroupProps } from './RadioButton';
 import { Text } from './Text';
 
-const CHIP_GAP = 6;
+const CHIP_GAP = 5;
 
 type ChipContentProps = { label: string; icon?: IconName; isSelected?: boolean };
 
@@ -61,8 +62,16 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function ChipGroup<Value>({ label, options, value, onChange }: RadioGroupProps<Value>): ReactNode {
+/** With `isGrid`, the chips share equal columns wherever their labels fit. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  isGrid,
+  onChange,
+}: RadioGroupProps<Value> & { isGrid?: boolean }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Row role="radiogroup" aria-label={label} gap={CHIP_GAP} wraps style={styles.group}>
       {options.map((option) => (
@@ -71,7 +80,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: RadioGroup
           aria-label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.target}
+          style={[styles.target, isGrid && { minWidth: isNarrow ? '48%' : '32%' }]}
         >
           <ChipContent label={option.label} isSelected={option.value === value} />
         </RadioButton>
@@ -84,7 +93,7 @@ const useStyles = createStylesHook((colors) => ({
   target: { flexGrow: 1, justifyContent: 'center', paddingVertical: 4 },
   chip: {
     minHeight: 36,
-    paddingHorizontal: 9,
+    paddingHorizontal: 7,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -5,8 +5,8 @@ import { useIsNarrow } from '@/hooks/useLayout';
 import { GAP } from '@/theme/metrics';
 
 /** Lays its children out in two columns, or in one on a narrow screen or with large text. */
-export function Grid({ children }: { children: ReactNode }): ReactNode {
-  const cellStyle = useIsNarrow() ? styles.fullCell : styles.halfCell;
+export function Grid({ children, hasWideCells }: { children: ReactNode; hasWideCells?: boolean }): ReactNode {
+  const cellStyle = useIsNarrow() || hasWideCells ? styles.fullCell : styles.halfCell;
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (

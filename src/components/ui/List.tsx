@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
@@ -12,6 +12,9 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
+
+/** With less width than this left for the title, the value moves to its own line. */
+const MIN_TITLE_WIDTH = 110;
 
 export type ListRowProps = Omit<PressableProps, 'children' | 'style'> & {
   title: string;
@@ -32,11 +35,12 @@ export function ListRow({
   accessory,
   ...props
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Pressable aria-label={[title, subtitle, value].filter(Boolean).join(', ')} {...props} style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Row flex={1} justify="space-between" wraps>
-        <Column gap={0} style={styles.titles}>
+        <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
           <Text variant="item" color={tone === 'danger' || props.disabled ? tone : 'primary'}>
             {title}
           </Text>
@@ -83,7 +87,6 @@ export function ListGroup({ title, children }: { title?: string; children: React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP, minHeight: 56, paddingVertical: 9 },
-  titles: { maxWidth: '100%' },
   sectionTitle: { marginTop: 6, paddingHorizontal: 4 },
   group: { gap: 0, paddingHorizontal: 14, paddingVertical: 0 },
 });

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Image } from 'react-native';
 
-import LogoImage from '../../../assets/logo.svg';
+import logoImage from '../../../assets/icons/logo.png';
 
 export function Logo({ size }: { size: number }): ReactNode {
-  return (
-    <View aria-hidden style={{ borderRadius: size * 0.28, overflow: 'hidden' }}>
-      <LogoImage width={size} height={size} />
-    </View>
-  );
+  return <Image aria-hidden source={logoImage} fadeDuration={0} style={{ width: size, height: size }} />;
 }

@@ -91,6 +91,7 @@ export function HaulSheet(): ReactNode {
           />
           <Field label={t('haul.month')}>
             <ChipGroup
+              isGrid
               label={t('haul.month')}
               options={HIJRI_MONTH_NAMES[language].map((label, index) => ({ value: index + 1, label }))}
               value={month}

@@ -9,7 +9,7 @@ const MONTH_NAME_PATTERNS = [
 ];
 const LEADING_WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun|sen|sel|rab|kam|jum|sab|min|ahad)[a-z'’]*/;
 const TRAILING_TIME =
-  /(t|,? )\d{1,2}[:.]\d{2}([:.]\d{2}(\.\d+)?)? ?(am|pm|wib|wita|wit|z|[+-]\d{2}:?\d{2})?$/;
+  /(\d)(t|,? )\d{1,2}[:.]\d{2}([:.]\d{2}(\.\d+)?)? ?(am|pm|wib|wita|wit|z|[+-]\d{2}:?\d{2})?$/;
 
 function splitDateParts(cell: string): string[] {
   return (
@@ -18,7 +18,7 @@ function splitDateParts(cell: string): string[] {
       .replace(/\s+/g, ' ')
       .trim()
       .replace(LEADING_WEEKDAY, '')
-      .replace(TRAILING_TIME, '')
+      .replace(TRAILING_TIME, '$1')
       .replace(/(\d)(st|nd|rd|th)\b( of)?/, '$1')
       .replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3')
       .match(/\d+|[a-z]+/g) ?? []

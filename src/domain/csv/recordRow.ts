@@ -58,15 +58,19 @@ function parseCategoryCells(categoryCell: string, typeCell: string): CellResult<
     : { cause: 'unknownZakatType', value: typeCell };
 }
 
-/** An unquoted "50,000" in a comma-separated file is two cells, and would otherwise be read as 50. */
-function hasExtraCells(header: CsvHeader, { cells }: CsvRow): boolean {
-  const hasUnnamedValue = cells.some((cell, index) => index >= header.cells.length && cell.trim() !== '');
-  const amountIndex = header.columns.indexOf('amount');
-  const isAmountSplit =
-    /\d$/.test(cells[amountIndex] ?? '') && /^\d{2,3}(\.\d+)?$/.test(cells[amountIndex + 1] ?? '');
+/** An unquoted "12,500" in a comma-separated file is two cells, and would otherwise be read as 12. */
+function isAmountSplit({ delimiter, columns }: CsvHeader, { cells }: CsvRow): boolean {
+  const index = columns.indexOf('amount');
+  const resemblesGrouping = /^\D*\d{1,3},\d{3}(\.\d+)?$/.test(cells.slice(index, index + 2).join(delimiter));
+  // A column that Semai does not read, such as a running balance, can hold a number of its own.
+  const isOwnColumn =
+    columns[index + 1] === undefined && cells.length === columns.length && !cells[index + 1]?.startsWith('0');
+  return resemblesGrouping && !isOwnColumn;
+}
+
+function hasExtraCells(header: CsvHeader, row: CsvRow): boolean {
   return (
-    hasUnnamedValue ||
-    (isAmountSplit && (cells.length !== header.cells.length || cells[amountIndex + 1] === '000'))
+    row.cells.slice(header.cells.length).some((cell) => cell.trim() !== '') || isAmountSplit(header, row)
   );
 }
 

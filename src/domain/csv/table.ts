@@ -11,10 +11,10 @@ const REQUIRED_COLUMNS: Column[] = ['date', 'category', 'amount'];
 const MAX_HEADER_LINE = 100;
 
 export type CsvRow = { line: number; cells: string[] };
-export type CsvHeader = CsvRow & { columns: (Column | undefined)[] };
+export type CsvHeader = CsvRow & { delimiter: string; columns: (Column | undefined)[] };
 type CsvTable = { header: CsvHeader; rows: CsvRow[] };
 
-type HeaderCandidate = CsvHeader & { delimiter: string; missingColumns: Column[] };
+type HeaderCandidate = CsvHeader & { missingColumns: Column[] };
 
 /** Returns the line and the delimiter that name the most required columns. */
 function findHeader(lines: string[]): HeaderCandidate {

@@ -16,10 +16,11 @@ function isZero(decimal: string): boolean {
 
 function findMissingInput({ type, inputs, result }: Calculation): MissingInput | null {
   switch (type) {
-    case 'maal':
     case 'business':
+      // Negative net assets are below the nisab at any price.
+      return isZero(result.nisab) && new Big(result.base).gte(0) ? `${inputs.nisabBasis}Price` : null;
+    case 'maal':
       if (isZero(result.nisab)) return `${inputs.nisabBasis}Price`;
-      if (type === 'business') return null;
       if (!isZero(inputs.goldGrams) && isZero(inputs.goldPricePerGram)) return 'goldPrice';
       return !isZero(inputs.silverGrams) && isZero(inputs.silverPricePerGram) ? 'silverPrice' : null;
     case 'income':

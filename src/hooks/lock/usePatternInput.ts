@@ -8,6 +8,9 @@ import { playHaptic } from '@/platform/haptics';
 /** In points. A touch that moves less is a tap on one dot. */
 const MIN_STROKE_DISTANCE = 6;
 
+/** A finished stroke stays visible this long, so that the user sees its last dot. */
+const TRAIL_DURATION_MS = 150;
+
 /** `origin` is where the finger went down, and `pointer` is its position during a stroke. */
 type Stroke = { pattern: number[]; pointer: GridPoint | null; origin: GridPoint | null };
 const EMPTY_STROKE: Stroke = { pattern: [], pointer: null, origin: null };
@@ -44,12 +47,20 @@ export function usePatternInput({ cellSize, disabled, onSubmit }: PatternInputOp
   }
 
   function clearPattern(): void {
-    store.setState(EMPTY_STROKE);
+    store.setState({ pattern: [], pointer: null });
   }
 
   function submitPattern(): void {
     void onSubmit(store.getState().pattern.join(''));
     clearPattern();
+  }
+
+  function finishStroke(): void {
+    const { pattern } = store.getState();
+    void onSubmit(pattern.join(''));
+    setTimeout(() => {
+      if (store.getState().pattern === pattern) clearPattern();
+    }, TRAIL_DURATION_MS);
   }
 
   const gesture = Gesture.Pan()
@@ -65,7 +76,7 @@ export function usePatternInput({ cellSize, disabled, onSubmit }: PatternInputOp
       movePointer(toGridPoint(event));
     })
     .onUpdate((event) => movePointer(toGridPoint(event)))
-    .onEnd((_event, isComplete) => (isComplete ? submitPattern() : clearPattern()));
+    .onEnd((_event, isComplete) => (isComplete ? finishStroke() : clearPattern()));
 
   return { ...useStore(store), gesture, addDot, clearPattern, submitPattern };
 }

@@ -1,3 +1,4 @@
+import { summarizeCurrencies } from '@/domain/totals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,9 @@ import { usePeriodTotals } from '@/hooks/queries/totals';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useCurrentDate } from '@/state/currentDateStore';
 
+/** In minor units. A larger total needs the full width to stay readable. */
+const MAX_HALF_WIDTH_AMOUNT = 1e12;
+
 export function JourneyScreen(): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
@@ -29,7 +33,9 @@ export function JourneyScreen(): ReactNode {
       <ReminderCard />
       {isEmpty && <EmptyJourneyCard />}
       {totals ? (
-        <Grid>
+        <Grid
+          hasWideCells={summarizeCurrencies(totals.all).some(({ amount }) => amount > MAX_HALF_WIDTH_AMOUNT)}
+        >
           {PERIODS.map((period) => (
             <SummaryCard key={period} period={period} totals={totals[period]} />
           ))}
