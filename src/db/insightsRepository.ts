@@ -4,7 +4,7 @@ import type { CategoryTotal, RecipientTotal } from '@/domain/totals';
 import type { SqlConnection } from '@/platform/sqlite';
 
 import { findEarliestDate } from './recordsRepository';
-import { sumByCategory, sumByRecipient } from './totalsRepository';
+import { sumByMonth, sumByRecipient } from './totalsRepository';
 
 export type MonthInsights = { month: number; range: DateRange; totals: CategoryTotal[] };
 
@@ -24,7 +24,7 @@ export async function readYearInsights(
   const months: MonthInsights[] = [];
   for (const month of MONTH_NUMBERS) {
     const monthRange = getMonthRange(calendarYear, month, dayOffset);
-    months.push({ month, range: monthRange, totals: await sumByCategory(connection, { range: monthRange }) });
+    months.push({ month, range: monthRange, totals: await sumByMonth(connection, { range: monthRange }) });
   }
 
   const range = getYearRange(calendarYear, dayOffset);

@@ -7,6 +7,10 @@ function buildTextCondition(operator: string, pattern: string): SqlFragment {
   return { sql: `(recipient ${operator} OR description ${operator})`, parameters: [pattern, pattern] };
 }
 
+function hasLetterCase(character: string): boolean {
+  return character.toLowerCase() !== character.toUpperCase();
+}
+
 function toGlobClass(character: string): string {
   const variants = [character, character.toLowerCase(), character.toUpperCase()];
   // "^" would negate the class. A variant of another length, such as "SS" for "ß", cannot be in one.
@@ -15,11 +19,15 @@ function toGlobClass(character: string): string {
     : `[${[...new Set(variants)].filter((variant) => variant.length === character.length).join('')}]`;
 }
 
-/** LIKE ignores case only in ASCII. Other text uses the slower GLOB, with both cases of each character. */
-function buildSearchCondition(searchText: string): SqlFragment {
-  return /^[ -~]*$/.test(searchText)
-    ? buildTextCondition("LIKE ? ESCAPE '\\'", `%${searchText.replace(/[\\%_]/g, '\\$&')}%`)
-    : buildTextCondition('GLOB ?', `*${[...searchText].map(toGlobClass).join('')}*`);
+/** LIKE ignores case only in ASCII. For other letters it selects the candidates, and the slower GLOB checks them. */
+function buildSearchConditions(searchText: string): SqlFragment[] {
+  const escapedText = searchText.replace(/[\\%_]/g, '\\$&');
+  const likePattern = escapedText.replace(/[^ -~]/gu, (character) =>
+    hasLetterCase(character) ? '_' : character,
+  );
+  const likeCondition = buildTextCondition("LIKE ? ESCAPE '\\'", `%${likePattern}%`);
+  if (likePattern === escapedText) return [likeCondition];
+  return [likeCondition, buildTextCondition('GLOB ?', `*${[...searchText].map(toGlobClass).join('')}*`)];
 }
 
 export function buildRecordCondition({
@@ -33,7 +41,7 @@ export function buildRecordCondition({
   if (category) conditions.push({ sql: 'category = ?', parameters: [category] });
   if (currency) conditions.push({ sql: 'currency = ?', parameters: [currency] });
   if (recipient !== undefined) conditions.push({ sql: 'recipient IS ?', parameters: [recipient] });
-  if (searchText) conditions.push(buildSearchCondition(searchText));
+  if (searchText) conditions.push(...buildSearchConditions(searchText));
   return {
     sql: conditions.map((condition) => condition.sql).join(' AND '),
     parameters: conditions.flatMap((condition) => condition.parameters),

@@ -14,15 +14,32 @@ export const RECORD_COLUMNS = `id, category, zakat_type AS zakatType, amount, cu
 const INSERT_FROM_JSON = `
   INSERT INTO records (id, category, zakat_type, amount, currency, date, recipient, description, snapshot_id,
     created_at, updated_at)
-  SELECT value ->> 'id', value ->> 'category', value ->> 'zakatType', value ->> 'amount', value ->> 'currency',
-    value ->> 'date', value ->> 'recipient', value ->> 'description', value ->> 'calcSnapshotId',
-    value ->> 'createdAt', value ->> 'updatedAt'
+  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
+    value ->> 7, value ->> 8, value ->> 9, value ->> 10
   FROM json_each(?) WHERE true`;
+
+/** Returns the parameter of INSERT_FROM_JSON. SQLite reads arrays faster than objects. */
+function toJsonRows(records: GivingRecord[]): string {
+  const rows = records.map((record) => [
+    record.id,
+    record.category,
+    record.zakatType,
+    record.amount,
+    record.currency,
+    record.date,
+    record.recipient,
+    record.description,
+    record.calcSnapshotId,
+    record.createdAt,
+    record.updatedAt,
+  ]);
+  return JSON.stringify(rows);
+}
 
 export async function insertRecords(connection: SqlConnection, records: GivingRecord[]): Promise<void> {
   for (let index = 0; index < records.length; index += INSERT_BATCH_SIZE) {
     await connection.runQuery(INSERT_FROM_JSON, [
-      JSON.stringify(records.slice(index, index + INSERT_BATCH_SIZE)),
+      toJsonRows(records.slice(index, index + INSERT_BATCH_SIZE)),
     ]);
   }
 }
@@ -34,7 +51,7 @@ export async function upsertRecord(connection: SqlConnection, record: GivingReco
      ON CONFLICT (id) DO UPDATE SET category = excluded.category, zakat_type = excluded.zakat_type,
        amount = excluded.amount, date = excluded.date, recipient = excluded.recipient,
        description = excluded.description, snapshot_id = excluded.snapshot_id, updated_at = excluded.updated_at`,
-    [JSON.stringify([record])],
+    [toJsonRows([record])],
   );
 }
 

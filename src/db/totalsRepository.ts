@@ -24,26 +24,13 @@ async function queryTotals<Row extends Total>(
   );
 }
 
-/** The grouping follows the order of the covering index, so SQLite sorts nothing. */
-function buildMonthQuery(criteria: RecordCriteria): SqlFragment {
+/** Returns one total for each month, currency and category. That is the order of the covering index, so SQLite sorts nothing. */
+export function sumByMonth(connection: SqlConnection, criteria: RecordCriteria): Promise<MonthTotal[]> {
   const { sql, parameters } = buildRecordCondition(criteria);
-  return {
+  return queryTotals(connection, 'month, currency, category', {
     sql: `SELECT month, currency, category, ${PARTIAL_SUMS} FROM records INDEXED BY records_for_totals
           WHERE month BETWEEN ? AND ? AND ${sql} GROUP BY month, currency, category`,
     parameters: [toIsoMonth(criteria.range.start), toIsoMonth(criteria.range.end), ...parameters],
-  };
-}
-
-export function sumByMonth(connection: SqlConnection, criteria: RecordCriteria): Promise<MonthTotal[]> {
-  return queryTotals(connection, 'month, currency, category', buildMonthQuery(criteria));
-}
-
-export function sumByCategory(connection: SqlConnection, criteria: RecordCriteria): Promise<CategoryTotal[]> {
-  const { sql, parameters } = buildMonthQuery(criteria);
-  return queryTotals(connection, 'currency, category', {
-    sql: `SELECT currency, category, sum(count) AS count, sum(high) AS high, sum(low) AS low
-          FROM (${sql}) GROUP BY currency, category`,
-    parameters,
   });
 }
 
@@ -51,14 +38,15 @@ export async function sumByPeriod(
   connection: SqlConnection,
   currentDate: string,
 ): Promise<Record<Period, CategoryTotal[]>> {
-  const sumPeriod = (period: Period): Promise<CategoryTotal[]> =>
-    sumByCategory(connection, { range: getPeriodRange(period, currentDate) });
-  return {
-    week: await sumPeriod('week'),
-    month: await sumPeriod('month'),
-    year: await sumPeriod('year'),
-    all: await sumPeriod('all'),
-  };
+  const all = await sumByMonth(connection, { range: getPeriodRange('all', currentDate) });
+  const week = await sumByMonth(connection, { range: getPeriodRange('week', currentDate) });
+
+  function selectMonths(period: 'month' | 'year'): MonthTotal[] {
+    const { start, end } = getPeriodRange(period, currentDate);
+    return all.filter(({ month }) => month >= toIsoMonth(start) && month <= toIsoMonth(end));
+  }
+
+  return { week, month: selectMonths('month'), year: selectMonths('year'), all };
 }
 
 /** Returns the largest total first. Recipients that differ only in ASCII letter case are one recipient. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { listRecords } from '@/db/recordsRepository';
-import { sumByCategory } from '@/db/totalsRepository';
+import { sumByMonth } from '@/db/totalsRepository';
 import { renderStatementHtml, type Statement } from '@/documents/statementHtml';
 import type { CalendarYear } from '@/domain/calendarYear';
 import type { DateRange } from '@/domain/dates';
@@ -37,7 +37,7 @@ export function useShareStatement({ calendar, year }: CalendarYear, range: DateR
         footer: t('statement.footer', { date: formatDate(currentDate, 'long') }),
       },
       getCategoryLabel: (record) => getCategoryLabel(t, record),
-      summaries: summarizeCurrencies(await sumByCategory(connection, { range })),
+      summaries: summarizeCurrencies(await sumByMonth(connection, { range })),
       records: await listRecords(connection, { range }),
     }));
   }

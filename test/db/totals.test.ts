@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { readYearInsights } from '@/db/insightsRepository';
-import { sumByCategory, sumByMonth, sumByPeriod, sumByRecipient } from '@/db/totalsRepository';
+import { sumByMonth, sumByPeriod, sumByRecipient } from '@/db/totalsRepository';
 import { ALL_DATES } from '@/domain/dates';
 import { countRecords } from '@/domain/totals';
 
@@ -19,19 +19,16 @@ function sumPlainly(rows) {
   return sums;
 }
 
-test.each([sumByCategory, sumByMonth])(
-  '%p equals a plain sum for any records and range',
-  async (sumInSql) => {
-    await fc.assert(
-      fc.asyncProperty(recordsArbitrary, dateArbitrary, dateArbitrary, async (records, ...dates) => {
-        const [start, end] = dates.sort();
-        const { connection } = await createTestDatabase({ records });
-        const expected = sumPlainly(records.filter(({ date }) => date >= start && date <= end));
-        expect(sumPlainly(await sumInSql(connection, { range: { start, end } }))).toEqual(expected);
-      }),
-    );
-  },
-);
+test('the SQL totals equal a plain sum for any records and range', async () => {
+  await fc.assert(
+    fc.asyncProperty(recordsArbitrary, dateArbitrary, dateArbitrary, async (records, ...dates) => {
+      const [start, end] = dates.sort();
+      const { connection } = await createTestDatabase({ records });
+      const expected = sumPlainly(records.filter(({ date }) => date >= start && date <= end));
+      expect(sumPlainly(await sumByMonth(connection, { range: { start, end } }))).toEqual(expected);
+    }),
+  );
+});
 
 test.each([
   [91, 999_999_999_999_99, '9099999999999909'],
@@ -40,7 +37,7 @@ test.each([
   const { connection } = await createTestDatabase({
     records: Array.from({ length }, () => buildRecord({ amount })),
   });
-  const [total] = await sumByCategory(connection, { range: ALL_DATES });
+  const [total] = await sumByMonth(connection, { range: ALL_DATES });
   expect(String(total.amount)).toBe(expected);
 });
 

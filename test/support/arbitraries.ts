@@ -9,14 +9,12 @@ import { buildRecord, CURRENT_DATE } from './builders';
 
 export const languageArbitrary = fc.constantFrom(...LANGUAGES);
 
-export const moneyArbitrary = fc
-  .constantFrom('IDR', 'USD', 'JPY', 'KWD')
-  .chain((currency) =>
-    fc.record({
-      currency: fc.constant(currency),
-      amount: fc.integer({ min: 1, max: getMaxMinorUnits(currency) }),
-    }),
-  );
+export const moneyArbitrary = fc.constantFrom('IDR', 'USD', 'JPY', 'KWD').chain((currency) =>
+  fc.record({
+    currency: fc.constant(currency),
+    amount: fc.integer({ min: 1, max: getMaxMinorUnits(currency) }),
+  }),
+);
 
 export const dateArbitrary = fc.nat(800).map((dayCount) => addDays(CURRENT_DATE, -dayCount));
 
