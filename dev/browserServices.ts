@@ -1,3 +1,4 @@
+import { waitForStorage } from './storageLock';
 import { createDatabase } from '@/db/database';
 import { createNativeServices } from '@/nativeServices';
 import type { Services } from '@/platform/services';
@@ -13,9 +14,13 @@ const SECRET_KEY = 'lockSecret';
 
 /** SQLite, AsyncStorage, AES and the locale are the real libraries. The rest are stand-ins. */
 export function createBrowserServices(): Services {
+  const storageReady = waitForStorage();
   const services: Services = {
     ...createNativeServices(standInSnackbar, deriveKeyWithWebCrypto),
-    database: createDatabase(() => openPreviewConnection(services, new URLSearchParams(location.search))),
+    database: createDatabase(async () => {
+      await storageReady;
+      return openPreviewConnection(services, new URLSearchParams(location.search));
+    }),
     fileSystem: browserFileSystem,
     pdfPrinter: browserPdfPrinter,
     DatePicker: BrowserDatePicker,

@@ -57,8 +57,11 @@ const MAX_HISTORY_DAYS = 3650;
 const MINOR_UNITS_PER_RUPIAH = 100;
 
 /** Returns `recordCount` deterministic records, oldest first, the newest dated `currentDate`. */
-export function createSampleRecords(recordCount: number, currentDate: string): GivingRecord[] {
-  const daysPerRecord = Math.min(3, MAX_HISTORY_DAYS / recordCount);
+export function createSampleRecords(
+  recordCount: number,
+  currentDate: string,
+  daysPerRecord = Math.min(3, MAX_HISTORY_DAYS / recordCount),
+): GivingRecord[] {
   return Array.from({ length: recordCount }, (_, index): GivingRecord => {
     const { rupiah, ...template } = TEMPLATES[index % TEMPLATES.length] as Template;
     // Knuth's multiplicative hash scatters the ids across the index, as random UUIDs do.
