@@ -6,7 +6,7 @@ import type { SqlConnection } from '@/platform/sqlite';
 import { findEarliestDate } from './recordsRepository';
 import { sumByMonth, sumByRecipient } from './totalsRepository';
 
-export type MonthInsights = { month: number; range: DateRange; totals: CategoryTotal[] };
+type MonthInsights = { month: number; range: DateRange; totals: CategoryTotal[] };
 
 export type YearInsights = {
   calendarYear: CalendarYear;

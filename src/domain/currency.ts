@@ -8,7 +8,7 @@ import type { Language } from './language';
 export type CurrencyCode = keyof typeof CURRENCIES;
 
 export const CURRENCY_CODES = Object.keys(CURRENCIES) as CurrencyCode[];
-export const COMMON_CURRENCY_CODES: CurrencyCode[] = ['IDR', 'MYR', 'SGD', 'SAR', 'AED', 'USD', 'EUR', 'GBP'];
+const COMMON_CURRENCY_CODES: CurrencyCode[] = ['IDR', 'MYR', 'SGD', 'SAR', 'AED', 'USD', 'EUR', 'GBP'];
 
 export const CURRENCY_SYMBOLS: Partial<Record<CurrencyCode, string>> = {
   AUD: 'A$',

@@ -5,7 +5,6 @@ import type { Language } from './language';
 export type HijriDate = { year: number; month: number; day: number };
 
 export const HIJRI_DAY_OFFSETS = [-2, -1, 0, 1, 2] as const;
-export type HijriDayOffset = (typeof HIJRI_DAY_OFFSETS)[number];
 
 // prettier-ignore
 export const HIJRI_MONTH_NAMES: Record<Language, string[]> = {

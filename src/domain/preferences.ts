@@ -9,7 +9,6 @@ import { quantitySchema } from './zakat/result';
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 
 const rememberedPriceSchema = v.object({ value: quantitySchema, enteredOn: isoDateSchema });
-export type RememberedPrice = v.InferOutput<typeof rememberedPriceSchema>;
 
 const commodityPricesSchema = v.object({
   gold: v.optional(rememberedPriceSchema),

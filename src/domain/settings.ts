@@ -5,7 +5,7 @@ import { isoDateSchema, timestampSchema } from './dates';
 import { haulSchema } from './haul';
 import { HIJRI_DAY_OFFSETS } from './hijri';
 
-export const CREDENTIAL_TYPES = ['pin', 'pattern'] as const;
+const CREDENTIAL_TYPES = ['pin', 'pattern'] as const;
 export type CredentialType = (typeof CREDENTIAL_TYPES)[number];
 
 const optionalDateSchema = v.optional(v.nullable(isoDateSchema), null);

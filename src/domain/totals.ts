@@ -3,7 +3,7 @@ import type { Category } from './record';
 
 /** `amount` is in minor units. */
 export type Total = { amount: bigint; count: number };
-export type CurrencyTotal = Total & { currency: CurrencyCode };
+type CurrencyTotal = Total & { currency: CurrencyCode };
 export type CategoryTotal = CurrencyTotal & { category: Category };
 /** `month` is 'YYYY-MM'. */
 export type MonthTotal = CategoryTotal & { month: string };

@@ -18,7 +18,7 @@ export function useUnsavedWork(hasUnsavedWork: boolean): void {
   }, [hasUnsavedWork]);
 }
 
-export function confirmDiscard(message: string = i18n.t('discard.message')): Promise<boolean> {
+function confirmDiscard(message: string = i18n.t('discard.message')): Promise<boolean> {
   return requestConfirmation({
     icon: 'edit-off',
     tone: 'danger',
@@ -27,6 +27,14 @@ export function confirmDiscard(message: string = i18n.t('discard.message')): Pro
     confirmLabel: i18n.t('discard.confirm'),
     cancelLabel: i18n.t('discard.cancel'),
   });
+}
+
+/** Like useUnsavedWork, for a sheet. The returned function runs `leaveSheet`, after asking if there is unsaved work. */
+export function useSheetDiscardGuard(hasUnsavedWork: boolean): (leaveSheet: () => void) => Promise<void> {
+  useUnsavedWork(hasUnsavedWork);
+  return async (leaveSheet) => {
+    if (!hasUnsavedWork || (await confirmDiscard())) leaveSheet();
+  };
 }
 
 /** Like useUnsavedWork, and also asks before the user goes back from this screen. */

@@ -12,7 +12,7 @@ import {
 } from './rules';
 import { matchesSecret, readSecret, writeSecret, type Credential, type LockSecret } from './secret';
 
-export type Verdict = 'accepted' | 'rejected' | 'lockedOut' | 'unverifiable';
+type Verdict = 'accepted' | 'rejected' | 'lockedOut' | 'unverifiable';
 
 export type LockChallenge = {
   credentialType: CredentialType;

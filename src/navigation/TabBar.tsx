@@ -23,6 +23,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Settings: 'settings',
 };
 
+const PRELOAD_DELAY_MS = 600;
 const BAR_RADIUS = 26;
 const ADD_BUTTON_SIZE = 52;
 const ADD_BUTTON_GAP = 52;
@@ -47,6 +48,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     );
   }, [pillOffset, selectedOffset]);
 
+  // Mounting Records ahead of its first visit keeps the first save from waiting for it.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => navigation.preload('Records'), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [navigation]);
+
   function selectTab({ key, name }: { key: string; name: string }): void {
     playHaptic('selection');
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -65,19 +72,19 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         <Animated.View style={[styles.pill, { width: tabWidth }, pillStyle]} />
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
-          const color = index === state.index ? 'accent' : 'secondary';
+          const isSelected = index === state.index;
           return (
             <Pressable
               key={route.key}
               role="tab"
-              aria-selected={index === state.index}
+              aria-selected={isSelected}
               onPress={() => selectTab(route)}
               style={[styles.tab, index === TABS_BEFORE_ADD_BUTTON && { marginLeft: ADD_BUTTON_GAP }]}
             >
-              <Icon name={TAB_ICONS[name]} color={color} />
+              <Icon name={TAB_ICONS[name]} color={isSelected ? 'accent' : 'secondary'} />
               <Text
                 variant="tab"
-                color={color}
+                color={isSelected ? 'accent' : 'secondary'}
                 allowFontScaling={false}
                 style={tabWidth < MIN_TAB_WIDTH_FOR_FULL_LABEL && styles.condensedLabel}
               >

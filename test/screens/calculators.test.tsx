@@ -49,7 +49,7 @@ describe('the result panel', () => {
     await launchApp(await createTestServices(), { width: 320, height: 568 });
     await user.openCalculator(/^Fitr/);
     await user.fillFields({ 'Price of the rice you eat': '10000' });
-    expect(screen.getByTestId('zakat-result-line')).toHaveTextContent('2.5 kg of riceRp25,000');
+    expect(screen.getByTestId('zakat-result-line')).toHaveTextContent('2.5 kg of riceRp25,000Save as record');
   });
 });
 

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
@@ -7,7 +9,6 @@ import { advanceTime, pressAndroidBack, resumeAfter, setAppState } from '../supp
 import { createPickedFile } from '../support/fakeServices';
 import { createTestServices, launchApp, relaunchApp, renderApp } from '../support/renderApp';
 import * as user from '../support/user';
-import { readFileSync } from 'node:fs';
 
 const PIN_LOCK = { credential: { type: 'pin', value: TEST_PIN }, records: [buildRecord()] } as const;
 const BIOMETRIC_LOCK = { ...PIN_LOCK, settings: { lockMethod: 'biometric' } };

@@ -5,7 +5,7 @@ import type { Database } from '@/platform/sqlite';
 
 import { nodeCryptoProvider } from '../../scripts/node/nodeCryptoProvider';
 
-export function createTextStore(initialText: string | null = null) {
+function createTextStore(initialText: string | null = null) {
   let storedText = initialText;
   return {
     readText: jest.fn(async () => storedText),

@@ -3,8 +3,8 @@ import { insertRecords } from '@/db/recordsRepository';
 import { writeSettings } from '@/db/settingsRepository';
 import { upsertSnapshots } from '@/db/snapshotsRepository';
 
-import { openMemoryConnection } from '../../scripts/node/memoryConnection';
 import { buildRecord } from './builders';
+import { openMemoryConnection } from '../../scripts/node/memoryConnection';
 
 /** Returns a migrated in-memory database that holds the given data, and its raw connection. */
 export async function createTestDatabase({ records = [], snapshots = [], settings = {} } = {}) {

@@ -6,7 +6,6 @@ import { openRecordEditor } from '@/components/editor/RecordEditor';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { StackPage } from '@/components/ui/Page';
 import { createPaymentPrefill } from '@/domain/zakat/balance';
@@ -66,10 +65,7 @@ export function CalculatorPage({ calculation, fields, children }: CalculatorPage
       {!isCompact && resultPanel}
       {saveAction.error && <ErrorNotice text={t('common.saveFailed')} />}
       {isCompact ? (
-        <Row>
-          <ResultLine result={calculation.result} summary={summary} />
-          {summary.amountText !== undefined && <Column flex={1}>{payNowButton}</Column>}
-        </Row>
+        <ResultLine result={calculation.result} summary={summary} action={payNowButton} />
       ) : (
         <ButtonRow>
           {payLaterButton}

@@ -49,18 +49,32 @@ export function ResultPanel({ result, summary }: ResultProps): ReactNode {
   );
 }
 
-/** The one-line form of ResultPanel, for a short screen or an open keyboard. */
-export function ResultLine({ result, summary: { amountText, badge, explanation } }: ResultProps): ReactNode {
+/** The one-line form of ResultPanel, for a short screen or an open keyboard. An explanation replaces `action`. */
+export function ResultLine({ result, summary, action }: ResultProps & { action: ReactNode }): ReactNode {
+  const { amountText, badge, explanation } = summary;
   return (
-    <Column testID="zakat-result-line" flex={1} gap={0}>
-      <Text variant="label" color="secondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-        {badge?.label ?? explanation}
-      </Text>
-      {amountText !== undefined && (
-        <FittedText variant="heading" color={result.due ? 'success' : 'primary'}>
-          {amountText}
-        </FittedText>
+    <Row testID="zakat-result-line">
+      {badge && (
+        <Column flex={explanation === undefined ? 2 : 1} gap={0}>
+          <Text variant="label" color={badge.tone} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {badge.label}
+          </Text>
+          {amountText !== undefined && (
+            <FittedText variant="heading" color={result.due ? 'success' : 'primary'}>
+              {amountText}
+            </FittedText>
+          )}
+        </Column>
       )}
-    </Column>
+      <Column flex={2}>
+        {explanation === undefined ? (
+          action
+        ) : (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {explanation}
+          </Text>
+        )}
+      </Column>
+    </Row>
   );
 }

@@ -72,18 +72,20 @@ export function AmountInput({ form, currency }: { form: RecordForm; currency: Cu
           >
             {text || PLACEHOLDER}
           </Text>
-          <TextInput
-            aria-label={t('common.amount')}
-            autoFocus={isFocused}
-            inputMode="decimal"
-            allowFontScaling={false}
-            placeholder={PLACEHOLDER}
-            value={text}
-            onChangeText={field.onChange}
-            onFocus={() => setIsFocused(true)}
-            onBlur={handleBlur}
-            style={[styles.input, { fontSize }]}
-          />
+          <View style={StyleSheet.absoluteFill}>
+            <TextInput
+              aria-label={t('common.amount')}
+              autoFocus={isFocused}
+              inputMode="decimal"
+              allowFontScaling={false}
+              placeholder={PLACEHOLDER}
+              value={text}
+              onChangeText={field.onChange}
+              onFocus={() => setIsFocused(true)}
+              onBlur={handleBlur}
+              style={[styles.input, { fontSize }]}
+            />
+          </View>
         </View>
       </Row>
       <Column align="center" style={styles.message}>
@@ -104,6 +106,6 @@ const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
   prefix: { flexShrink: 0 },
   inputFrame: { flexShrink: 1, paddingRight: CARET_CLEARANCE, marginRight: -CARET_CLEARANCE },
-  input: { position: 'absolute', width: '100%', height: '100%', fontFamily: TEXT_VARIANTS.hero.fontFamily },
+  input: { fontFamily: TEXT_VARIANTS.hero.fontFamily },
   message: { minHeight: TEXT_VARIANTS.label.lineHeight },
 });

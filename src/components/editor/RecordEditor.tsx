@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { duplicateRecord, type GivingRecord } from '@/domain/record';
 import { useConfirmDelete } from '@/hooks/useConfirmDelete';
 import { useRecordEditor, type EditorRequest } from '@/hooks/useRecordEditor';
-import { confirmDiscard, useUnsavedWork } from '@/hooks/useUnsavedWork';
+import { useSheetDiscardGuard } from '@/hooks/useUnsavedWork';
 import { useCurrentDate } from '@/state/currentDateStore';
 import { closeSheet, openSheet } from '@/state/sheetStore';
 
@@ -31,15 +31,10 @@ function RecordEditor(request: EditorRequest): ReactNode {
   const { isDirty, isValid } = form.formState;
   const currentDate = useCurrentDate();
   const confirmDelete = useConfirmDelete();
-  useUnsavedWork(isDirty);
+  const requestLeave = useSheetDiscardGuard(isDirty);
 
-  async function closeEditor(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) closeSheet();
-  }
-
-  async function openDuplicate(source: GivingRecord): Promise<void> {
-    if (!isDirty || (await confirmDiscard()))
-      openRecordEditor({ prefill: duplicateRecord(source, currentDate) });
+  function openDuplicate(source: GivingRecord): Promise<void> {
+    return requestLeave(() => openRecordEditor({ prefill: duplicateRecord(source, currentDate) }));
   }
 
   async function deleteRecord(target: GivingRecord): Promise<void> {
@@ -84,7 +79,7 @@ function RecordEditor(request: EditorRequest): ReactNode {
         )
       }
       footer={footer}
-      onClose={closeEditor}
+      onClose={() => requestLeave(closeSheet)}
     >
       <Column gap={2}>
         <AmountInput form={form} currency={currency} />

@@ -6,10 +6,10 @@ import { Circle, Path, Svg } from 'react-native-svg';
 import { useAppColorScheme, useColors } from '@/theme/theme';
 
 const STARS = [
-  { cx: 14, cy: 44 },
-  { cx: 34, cy: 18 },
-  { cx: 64, cy: 34 },
-  { cx: 148, cy: 12 },
+  { cx: 84, cy: 40 },
+  { cx: 102, cy: 16 },
+  { cx: 152, cy: 12 },
+  { cx: 168, cy: 46 },
   { cx: 208, cy: 70 },
 ];
 

@@ -38,10 +38,7 @@ export function TreeCard({ hasRecords }: { hasRecords: boolean }): ReactNode {
           {hasRecords ? t('journey.tagline') : t('journey.firstSeed')}
         </Text>
       </Column>
-      <View aria-hidden style={isStacked ? styles.treeBelowText : styles.treeBesideText}>
-        <tree.Image width="100%" height="100%" preserveAspectRatio="xMidYMax meet" />
-      </View>
-      <Row>
+      <Row style={styles.aboveTree}>
         <Button
           isSmall
           icon="calculate"
@@ -49,6 +46,9 @@ export function TreeCard({ hasRecords }: { hasRecords: boolean }): ReactNode {
           onPress={() => navigation.navigate('CalculatorHub')}
         />
       </Row>
+      <View aria-hidden style={isStacked ? styles.treeBelowText : styles.treeBesideText}>
+        <tree.Image width="100%" height="100%" preserveAspectRatio="xMidYMax meet" />
+      </View>
     </Card>
   );
 }
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   card: { minHeight: 200, justifyContent: 'space-between', overflow: 'hidden' },
   textBesideTree: { width: '50%' },
   treeBesideText: { position: 'absolute', top: 8, right: 0, bottom: 4, width: '52%' },
+  aboveTree: { zIndex: 1 },
   treeBelowText: { height: 160 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Flex';
@@ -12,6 +12,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { getCategoryLabel } from '@/i18n/labels';
 import { CATEGORY_ICONS } from '@/theme/icons';
 
+/** With less width than this left for the title, the amount moves to its own line. */
+const MIN_TITLE_WIDTH = 90;
+
 export function RecordSummary({
   record,
   dateStyle,
@@ -21,12 +24,18 @@ export function RecordSummary({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatStoredMoney, formatDate } = useFormat();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row>
       <IconTile {...CATEGORY_ICONS[record.category]} />
       <Column flex={1} gap={1}>
         <Row gap={8} wraps>
-          <Text variant="itemStrong" align="left" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="itemStrong"
+            align="left"
+            numberOfLines={1}
+            style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}
+          >
             {record.recipient ?? getCategoryLabel(t, record)}
           </Text>
           <Text variant="itemStrong">{formatStoredMoney(record.amount, record.currency)}</Text>
@@ -45,8 +54,4 @@ export function RecordSummary({
   );
 }
 
-// The title shrinks down to its basis. Below that, the amount moves to its own line.
-const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 90 },
-  description: { flexGrow: 1, flexBasis: 1 },
-});
+const styles = StyleSheet.create({ description: { flexGrow: 1, flexBasis: 1 } });

@@ -1,7 +1,7 @@
-import { useIsNarrow } from '@/hooks/useLayout';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useLayout';
 import type { IconName } from '@/theme/icons';
 import { GUTTER, RADII } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';

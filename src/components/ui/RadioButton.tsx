@@ -4,7 +4,7 @@ import { playHaptic } from '@/platform/haptics';
 
 import { Pressable, type PressableProps } from './Pressable';
 
-export type Option<Value> = { value: Value; label: string };
+type Option<Value> = { value: Value; label: string };
 
 /** The props of a control that selects one of `options`. `label` names the group. */
 export type RadioGroupProps<Value, Details = unknown> = {

@@ -21,7 +21,7 @@ import {
 import { formatHijriDate, HIJRI_MONTH_NAMES, toHijriDate } from '@/domain/hijri';
 import { useRangeField } from '@/hooks/calculators/useNumberField';
 import { useFormat } from '@/hooks/useFormat';
-import { confirmDiscard, useUnsavedWork } from '@/hooks/useUnsavedWork';
+import { useSheetDiscardGuard } from '@/hooks/useUnsavedWork';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useCurrentDate } from '@/state/currentDateStore';
 import { useSettingsStore } from '@/state/settingsStore';
@@ -42,7 +42,7 @@ export function HaulSheet(): ReactNode {
   const day = useRangeField({ fractionDigits: 0, maxValue: MAX_HIJRI_DAY, initialValue: initialDate.day });
   const [nisabDate, setNisabDate] = useState(currentDate);
   const isDirty = day.isDirty || month !== initialDate.month || nisabDate !== currentDate;
-  useUnsavedWork(isDirty);
+  const requestLeave = useSheetDiscardGuard(isDirty);
 
   const isValid = method === 'nisabDate' || day.error === undefined;
   const haul =
@@ -59,10 +59,6 @@ export function HaulSheet(): ReactNode {
     if (await updateSettings({ haul: newHaul, haulReminderDismissedOn: null })) closeSheet();
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) closeSheet();
-  }
-
   const footer = (
     <ButtonRow>
       {storedHaul && <Button variant="secondary" label={t('haul.remove')} onPress={() => saveHaul(null)} />}
@@ -71,7 +67,7 @@ export function HaulSheet(): ReactNode {
   );
 
   return (
-    <Sheet isFullHeight title={t('haul.title')} footer={footer} onClose={requestClose}>
+    <Sheet isFullHeight title={t('haul.title')} footer={footer} onClose={() => requestLeave(closeSheet)}>
       <SegmentedControl
         label={t('haul.method')}
         options={INPUT_METHODS.map((value) => ({ value, label: t(`haul.methods.${value}`) }))}

@@ -4,12 +4,12 @@ import * as v from 'valibot';
 import { quantitySchema, type ZakatResult } from './result';
 
 export const HARVEST_UNITS = ['litre', 'kg'] as const;
-export type HarvestUnit = (typeof HARVEST_UNITS)[number];
+type HarvestUnit = (typeof HARVEST_UNITS)[number];
 
 export const IRRIGATION_TYPES = ['rain', 'irrigated'] as const;
 export type IrrigationType = (typeof IRRIGATION_TYPES)[number];
 
-export const HARVEST_NISAB: Record<HarvestUnit, string> = { litre: '900', kg: '653' };
+const HARVEST_NISAB: Record<HarvestUnit, string> = { litre: '900', kg: '653' };
 export const HARVEST_ZAKAT_RATES: Record<IrrigationType, string> = { rain: '0.1', irrigated: '0.05' };
 
 export const agriculturalInputsSchema = v.object({

@@ -5,7 +5,7 @@ import { assessWealth, NISAB_GRAMS } from './nisab';
 import { quantitySchema, type ZakatResult } from './result';
 
 export const INCOME_PERIODS = ['monthly', 'yearly'] as const;
-export type IncomePeriod = (typeof INCOME_PERIODS)[number];
+type IncomePeriod = (typeof INCOME_PERIODS)[number];
 
 const PERIODS_PER_YEAR: Record<IncomePeriod, number> = { monthly: 12, yearly: 1 };
 

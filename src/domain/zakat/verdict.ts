@@ -2,7 +2,7 @@ import { Big } from 'big.js';
 
 import type { Calculation } from './snapshot';
 
-export type MissingInput =
+type MissingInput =
   'goldPrice' | 'silverPrice' | 'incomeNisab' | 'ricePrice' | 'amountPerPerson' | 'cropPrice';
 
 export type Verdict =

@@ -1,4 +1,3 @@
-import { summarizeCurrencies } from '@/domain/totals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import { LoadingIndicator } from '@/components/ui/LoadingIndicator';
 import { TabPage } from '@/components/ui/Page';
 import { PERIODS } from '@/domain/periods';
 import { getDailyReflection } from '@/domain/reflection';
+import { summarizeCurrencies } from '@/domain/totals';
 import { usePeriodTotals } from '@/hooks/queries/totals';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useCurrentDate } from '@/state/currentDateStore';
