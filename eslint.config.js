@@ -80,8 +80,18 @@ module.exports = defineConfig([
             ],
           },
           'object-properties': { include: ['^(label|title|message|hint|text)$'] },
-          callees: { exclude: ['.*'] },
+          callees: {
+            exclude: ['t', 'format.*', 'open.*', 'select.*', 'close.*', 'navigate', 'popTo', 'replace'],
+          },
         },
+      ],
+      // The rule above reads only JSX. These cover dialogs and snackbars.
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'CallExpression[callee.name=/^(showSnackbar|useAnnouncement)$/] > :matches(Literal, TemplateLiteral)',
+          'Property[key.name=/^(title|message|(.+L|l)abel)$/] > Literal[value=/./]',
+        ].map((selector) => ({ selector, message: 'Text that users see goes through t().' })),
       ],
       'no-console': 'error',
       'no-restricted-globals': [

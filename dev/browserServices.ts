@@ -1,4 +1,3 @@
-import { waitForStorage } from './storageLock';
 import { createDatabase } from '@/db/database';
 import { createNativeServices } from '@/nativeServices';
 import type { Services } from '@/platform/services';
@@ -9,6 +8,7 @@ import { browserFileSystem, browserPdfPrinter, downloadCacheFile } from './stand
 import { deriveKeyWithWebCrypto } from './standIns/pbkdf2';
 import { standInSnackbar } from './standIns/Snackbar';
 import { showSystemDialog } from './standIns/SystemDialog';
+import { waitForStorage } from './storageLock';
 
 const SECRET_KEY = 'lockSecret';
 

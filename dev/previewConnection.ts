@@ -12,11 +12,12 @@ import { openNativeConnection, type SqlConnection } from '@/platform/sqlite';
 import { createSampleRecords } from './sampleRecords';
 import { SCENARIOS, type Scenario } from './scenarios';
 
-/** Each `?fault=` makes the statements that match its pattern fail. */
-const FAULTS: Record<string, { pattern: RegExp; message: string } | undefined> = {
+/** Each `?fault=` fails the statements that match `pattern` with `message`. Without a message, they never finish. */
+const FAULTS: Record<string, { pattern: RegExp; message?: string } | undefined> = {
   fullDisk: { pattern: /INSERT INTO (records|snapshots)/, message: 'database or disk is full' },
   startup: { pattern: /user_version/, message: 'unable to open database file' },
-  read: { pattern: /GROUP BY recipient/, message: 'disk I/O error' },
+  insights: { pattern: /GROUP BY recipient/, message: 'disk I/O error' },
+  stall: { pattern: /INSERT INTO records|ORDER BY sequence$/ },
 };
 
 function selectScenario(parameters: URLSearchParams): Scenario | undefined {
@@ -58,7 +59,10 @@ export async function openPreviewConnection(
   const fault = FAULTS[parameters.get('fault') ?? ''];
   return {
     ...connection,
-    runQuery: (sql, values) =>
-      fault?.pattern.test(sql) ? Promise.reject(new Error(fault.message)) : connection.runQuery(sql, values),
+    async runQuery(sql, values) {
+      if (!fault?.pattern.test(sql)) return connection.runQuery(sql, values);
+      if (fault.message) throw new Error(`Injected fault: ${fault.message}`);
+      return new Promise(() => undefined);
+    },
   };
 }

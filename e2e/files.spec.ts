@@ -5,9 +5,9 @@ import { expect } from '@playwright/test';
 import { decryptBackup } from '@/backup/archive';
 
 import { TEST_BACKUP_PASSWORD } from '../dev/credentials';
-import { nodeCryptoProvider } from '../scripts/node/nodeCryptoProvider';
 import type { AppDriver } from './support/appDriver';
 import { test } from './support/fixtures';
+import { nodeCryptoProvider } from '../scripts/node/nodeCryptoProvider';
 
 async function downloadBackup(app: AppDriver) {
   await app.openApp('recordCount=10');

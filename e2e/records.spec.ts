@@ -73,3 +73,27 @@ test('a record takes the local date, although it is still the day before in UTC'
   await addRecord(app, '50000');
   await expect(app.getRows()).toHaveAccessibleName('Sadaqah, Rp50,000, 1 January 2027');
 });
+
+for (const [reducedMotion, isAnimated] of [
+  ['no-preference', true],
+  ['reduce', false],
+] as const) {
+  test(`with prefers-reduced-motion "${reducedMotion}", the Editor slides in: ${isAnimated}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await app.openApp();
+    const positionCount = await app.getControl('Add record').evaluate(async (button: HTMLElement) => {
+      const positions = new Set();
+      button.click();
+      for (let frame = 0; frame < 30; frame += 1) {
+        await new Promise(requestAnimationFrame);
+        positions.add(document.querySelector('[role=dialog]').getBoundingClientRect().top);
+      }
+      return positions.size;
+    });
+    // Without motion, the sheet is seen at most at its start and its end.
+    expect(positionCount > 2).toBe(isAnimated);
+  });
+}

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
-import type { AppDriver } from '../support/appDriver';
 import { FILE_STATES } from './fileStates';
 import { RECORD_STATES } from './recordStates';
 import type { ScreenState } from './screenState';
 import { SETTINGS_STATES } from './settingsStates';
 import { ZAKAT_STATES } from './zakatStates';
+import type { AppDriver } from '../support/appDriver';
 
 export const ALL_STATES = Object.entries({
   ...RECORD_STATES,

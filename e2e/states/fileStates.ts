@@ -1,15 +1,15 @@
-import { TEST_BACKUP_PASSWORD } from '../../dev/credentials';
 import { extendState, FULL_DISK, TYPICAL, type ScreenState, type ScreenStates } from './screenState';
+import { TEST_BACKUP_PASSWORD } from '../../dev/credentials';
 
 const backup = extendState(TYPICAL, (app, text) => app.openSetting(text.backup.title));
-const backupReady = extendState(backup, async (app, text) => {
+const backupStarted = extendState(backup, async (app, text) => {
   await app.fillFields({
     [text.common.password]: TEST_BACKUP_PASSWORD,
     [text.backup.repeatPassword]: TEST_BACKUP_PASSWORD,
   });
   await app.pressButtons(text.backup.create);
-  await app.waitForText(text.backup.readyHeading);
 });
+const backupReady = extendState(backupStarted, (app, text) => app.waitForText(text.backup.readyHeading));
 
 const restore = extendState(TYPICAL, (app, text) => app.openSetting(text.restore.title));
 
@@ -51,6 +51,7 @@ export const FILE_STATES: ScreenStates = {
       [text.backup.repeatPassword]: 'four smell',
     }),
   ),
+  'backup-progress': { ...backupStarted, query: 'scenario=typical&fault=stall' },
   'backup-ready': backupReady,
   'backup-shared': extendState(backupReady, async (app, text) => {
     await app.downloadFile(text.common.share);

@@ -45,6 +45,9 @@ export const RECORD_STATES: ScreenStates = {
     await app.pressButtons(text.common.save);
     await app.waitForText(text.common.saveFailed);
   }),
+  'editor-saving': extendState({ ...filledEditor, query: 'fault=stall' }, (app, text) =>
+    app.pressButtons(text.common.save),
+  ),
   'editor-discard': extendState(filledEditor, (app, text) => app.pressButtons(text.common.close)),
   'editor-saved': extendState(filledEditor, async (app, text) => {
     await app.pressButtons(text.common.save);
@@ -56,5 +59,8 @@ export const RECORD_STATES: ScreenStates = {
     app.selectOption(text.insights.calendars.hijri),
   ),
   'insights-statement': extendState(insights, (app, text) => app.pressButtons(text.statement.action)),
+  'error-crash': extendState({ ...insights, query: 'fault=insights' }, (app, text) =>
+    app.waitForText(text.errors.crash.title),
+  ),
   'error-startup': { query: 'fault=startup' },
 };

@@ -1,5 +1,5 @@
-import { TEST_PIN } from '../../dev/credentials';
 import { extendState, TYPICAL, type ScreenStates } from './screenState';
+import { TEST_PIN } from '../../dev/credentials';
 
 const PIN_LOCK = { query: 'scenario=pinLock' };
 const PATTERN_LOCK = { query: 'scenario=patternLock' };
