@@ -163,6 +163,11 @@ test.each([
   ['an iterationCount over 2,000,000', () => replaceHeader({ iterationCount: 2_000_001 })],
   ['a wrong recordCount', () => replaceEntry('manifest.json', { ...MANIFEST, recordCount: 9 })],
   ['an invalid record', () => replaceFirstRecord({ amount: 1_000_000_000_000_01 })],
+  [
+    'a payment in another currency',
+    () =>
+      replaceFirstRecord({ category: 'zakat', currency: 'USD', calcSnapshotId: contents.snapshots[0].id }),
+  ],
   ['a duplicate id', () => replaceFirstRecord({ id: contents.records[1].id })],
   [
     'a dangling snapshot id',

@@ -157,6 +157,13 @@ describe('reminders', () => {
     expect(getReminderType(currentDate)).toBe(expected);
   });
 
+  test.each([
+    ['2027-02-08', undefined],
+    ['2026-03-01', 'fitr'],
+  ])('Fitr dismissed on %s gives in Ramadan 2027: %s', (fitrReminderDismissedOn, expected) => {
+    expect(getReminderType('2027-02-20', { settings: { fitrReminderDismissedOn } })).toBe(expected);
+  });
+
   test('Fitr ends once it is recorded', () => {
     expect(getReminderType('2027-02-20', { isFitrRecorded: true })).toBeUndefined();
   });

@@ -136,6 +136,12 @@ describe('"Save as record" on a zakat of $14.875', () => {
     expect(screen.getByLabelText('Cash')).toHaveDisplayValue('$595');
   });
 
+  test('stores no snapshot if the record becomes an Infaq', async () => {
+    await user.selectOption('Infaq');
+    await user.pressButtons('Save');
+    expect(await services.database.runRead(listSnapshots)).toEqual([]);
+  });
+
   test('stores no snapshot if the record cannot be written', async () => {
     await fillDisk(services.connection);
     await user.pressButtons('Save');

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSettings } from '@/db/settingsRepository';
 import { listSnapshots } from '@/db/snapshotsRepository';
@@ -9,6 +9,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { TEST_BACKUP_PASSWORD, TEST_PIN } from '../../dev/credentials';
 import { buildRecord, buildSnapshot } from '../support/builders';
+import { settleApp } from '../support/device';
 import { createPickedFile } from '../support/fakeServices';
 import { relaunchApp, renderApp } from '../support/renderApp';
 import { failStatementAt } from '../support/testDatabase';
@@ -86,6 +87,17 @@ describe('Restore', () => {
     ).toBeOnTheScreen();
   });
 
+  test('applies the backup’s language and prices', async () => {
+    const services = await renderApp({ preferences: { language: 'id' } });
+    services.fileSystem.pickFile.mockResolvedValue(backupFile);
+    await user.pressButtons('Pulihkan cadangan', 'Pilih berkas');
+    await user.typeText('Kata sandi', TEST_BACKUP_PASSWORD);
+    await user.pressButtons('Buka cadangan', 'Ganti dengan 10 catatan');
+    await relaunchApp(services);
+    await user.openCalculator(/^Maal/);
+    expect(screen.getByLabelText('Gold price (24 karat)')).toHaveDisplayValue('Rp1,000,000');
+  });
+
   test('offers a lock on a phone without one', async () => {
     await chooseFile(/^Restore/, backupFile);
     await user.enterBackupPassword(TEST_BACKUP_PASSWORD);
@@ -157,6 +169,15 @@ describe('CSV', () => {
     expect(screen.getByLabelText('Rows')).toHaveTextContent('To add · 1Already here · 1Problems · 1');
     expect(screen.getByText('Line 3')).toBeOnTheScreen();
     expect(screen.getByText('The category “Gift” is not Zakat, Infaq or Sadaqah.')).toBeOnTheScreen();
+  });
+
+  test('import adds a row once after a double tap', async () => {
+    await chooseFile(/^Import CSV/, createPickedFile('Date,Category,Amount\n2026-03-04,Infaq,5'));
+    const button = user.getButton('Add 1 record');
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await settleApp();
+    expect(user.getRowLabels()).toHaveLength(1);
   });
 
   test('import asks for the date order, and uses the answer', async () => {

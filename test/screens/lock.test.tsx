@@ -212,11 +212,14 @@ describe('the PIN is asked for again', () => {
       () => user.openTab('Records').then(() => user.pressButtons('Insights', 'Yearly statement', 'Share')),
     ],
     ['a new PIN', () => user.pressButtons(/^App lock/, 'Change PIN')],
-  ])('before %s', async (_title, startAction) => {
+  ])('before %s, which does not happen after Cancel', async (_title, startAction) => {
     const services = await renderUnlockedApp();
     await user.openTab('Settings');
     await startAction(services);
     expect(screen.getByText('Confirm that it is you to continue.')).toBeOnTheScreen();
+    await user.pressButtons('Cancel');
+    expect(services.sharing.shareFile).not.toHaveBeenCalled();
+    expect(screen.queryByText(/^(Choose where to keep it|Your backup is restored|Choose a PIN)$/)).toBeNull();
   });
 
   test.each([
