@@ -8,8 +8,6 @@ import { getLaunchOptions } from './node/chromium';
 // Android masks an adaptive icon to the middle 72 of its 108 units.
 const ADAPTIVE_FOREGROUND = 'rect { display: none } svg { transform: scale(0.667) }';
 
-const ROUNDED = 'svg { border-radius: 28% }';
-
 const ICONS = [
   { fileName: 'icon.png', size: 1024, styles: '' },
   { fileName: 'adaptive-background.png', size: 432, styles: 'path { display: none }' },
@@ -19,8 +17,7 @@ const ICONS = [
     size: 432,
     styles: `${ADAPTIVE_FOREGROUND} svg { filter: brightness(0) invert(1) }`,
   },
-  { fileName: 'splash.png', size: 512, styles: ROUNDED },
-  { fileName: 'logo.png', size: 256, styles: ROUNDED },
+  { fileName: 'splash.png', size: 512, styles: 'svg { border-radius: 28% }' },
 ];
 
 async function buildIcons(): Promise<void> {

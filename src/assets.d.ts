@@ -5,8 +5,3 @@ declare module '*.svg' {
   const SvgComponent: FunctionComponent<SvgProps>;
   export default SvgComponent;
 }
-
-declare module '*.png' {
-  const assetId: number;
-  export default assetId;
-}

@@ -1,4 +1,4 @@
-// The format is specified in docs/csv-format.md.
+// The format is specified in docs/input-formats.md.
 import { unparse } from 'papaparse';
 
 import { escapeCell } from './csv/cellText';

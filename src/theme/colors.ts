@@ -89,6 +89,12 @@ const DARK_PALETTE: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
+export const LOGO_COLORS = {
+  background: ['#2563eb', '#10b981'],
+  sprout: '#ffffff',
+  lowerLeaf: '#d1fae5',
+} as const;
+
 export type ForegroundColor = Tone | 'primary' | 'secondary' | 'onAccent';
 
 export function getForegroundColor(palette: Palette, color: ForegroundColor): string {

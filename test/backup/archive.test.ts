@@ -150,7 +150,7 @@ test('a backup that was unzipped and zipped again on a Mac opens', async () => {
 });
 
 test.each([
-  ['a photo', () => readFileSync('assets/icons/logo.png')],
+  ['a photo', () => readFileSync('assets/icons/splash.png')],
   ['another app’s zip', () => zipSync({ 'manifest.json': Buffer.from('{}') })],
   [
     'a missing manifest',
