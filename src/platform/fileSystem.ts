@@ -14,7 +14,7 @@ export type OutputFile = { name: string; mimeType: MimeType; bytes: Uint8Array }
 export interface FileSystem {
   /** Lets the user pick a file of any type. Resolves to null on cancellation. */
   pickFile(): Promise<PickedFile | null>;
-  /** Writes `file` to the cache, and returns its URI. */
+  /** Writes `file` to the cache, and returns its URI. Rejects unless it reads back whole. */
   writeCacheFile(file: OutputFile): Promise<string>;
   /** Writes `file` to a directory that the user picks, and rejects unless it reads back whole. */
   saveToDevice(file: OutputFile): Promise<'saved' | 'cancelled'>;
@@ -44,6 +44,7 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
+/** On Android, a write to a nearly full disk can stop short without an error. */
 async function writeVerifiedFile(file: File, bytes: Uint8Array): Promise<void> {
   file.write(bytes);
   const storedBytes = await file.bytes();
@@ -66,7 +67,7 @@ export const nativeFileSystem: FileSystem = {
 
   async writeCacheFile({ name, bytes }) {
     const file = createCacheFile(name);
-    file.write(bytes);
+    await writeVerifiedFile(file, bytes);
     return file.uri;
   },
 

@@ -64,6 +64,11 @@ describe('saving to the device', () => {
   );
 });
 
+test('a cache file that was written short is not handed out', async () => {
+  jest.spyOn(File.prototype, 'bytes').mockResolvedValueOnce(Uint8Array.of(1));
+  await expect(nativeFileSystem.writeCacheFile(OUTPUT_FILE)).rejects.toThrow('differ');
+});
+
 test('clearing the cache removes exported, picked and printed files, and no others', async () => {
   await nativeFileSystem.writeCacheFile(OUTPUT_FILE);
   for (const uri of ['cache/DocumentPicker/1', 'cache/Print/1.pdf', 'cache/font.ttf'])
