@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { ALL_STATES, reachState } from './states/allStates';
+import { FILE_STATES } from './states/fileStates';
 import { test } from './support/fixtures';
 
 const CONTROL_SELECTOR =
@@ -33,3 +34,14 @@ for (const [name, state] of ALL_STATES) {
     expect([...(await listSeriousViolations(page)), ...(await listSmallTargets(page))]).toEqual([]);
   });
 }
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('overflowing content that has no control is accessible', async ({ app, page }) => {
+    const state = FILE_STATES['restore-preview'];
+    await app.openApp(state.query);
+    await reachState(app, state);
+    expect(await listSeriousViolations(page)).toEqual([]);
+  });
+});

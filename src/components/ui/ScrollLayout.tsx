@@ -34,6 +34,8 @@ export function ScrollLayout({ children, footer, hasFooterPanel, isCentered }: S
       <KeyboardAwareScrollView
         bottomOffset={footerHeight - bottomMargin + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        // Lets a hardware keyboard scroll content that has no control.
+        tabIndex={0}
         contentContainerStyle={[styles.content, isCentered && styles.centered, !footer && bottomPadding]}
       >
         {children}
