@@ -16,11 +16,5 @@ export function PhoneFrame({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   window: { flex: 1, justifyContent: 'center', backgroundColor: '#cbd5e1' },
   screen: { flex: 1, overflow: 'hidden' },
-  frame: {
-    alignSelf: 'center',
-    width: 390,
-    maxHeight: 844,
-    borderRadius: 28,
-    boxShadow: '0 12px 48px #0f172a40',
-  },
+  frame: { alignSelf: 'center', width: 390, maxHeight: 844, boxShadow: '0 12px 48px #0f172a40' },
 });
