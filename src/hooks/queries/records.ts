@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
-  useQueryClient,
   type FetchQueryOptions,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -17,7 +16,8 @@ import type { CalcSnapshot } from '@/domain/zakat/snapshot';
 import type { Database } from '@/platform/sqlite';
 import { useServices } from '@/state/services';
 
-import { RECORD_PAGES_KEY, refreshQueries } from './queryClient';
+import { RECORD_PAGES_KEY } from './queryClient';
+import { useRunTransaction } from './transaction';
 
 const RECENT_RECORD_COUNT = 100;
 
@@ -56,22 +56,16 @@ export function useRecordCount(): number | undefined {
 
 /** `pendingSnapshot` is stored in the same transaction, and only if `record` is linked to it. */
 export function useSaveRecord(): (record: GivingRecord, pendingSnapshot?: CalcSnapshot) => Promise<void> {
-  const { database } = useServices();
-  const queryClient = useQueryClient();
-  return async (record, pendingSnapshot) => {
-    await database.runTransaction(async (connection) => {
+  const runTransaction = useRunTransaction();
+  return (record, pendingSnapshot) =>
+    runTransaction(async (connection) => {
       if (pendingSnapshot?.id === record.calcSnapshotId) await upsertSnapshots(connection, [pendingSnapshot]);
       await upsertRecord(connection, record);
     });
-    refreshQueries(queryClient);
-  };
 }
 
 export function useDeleteRecord(): (record: GivingRecord) => Promise<void> {
-  const { database } = useServices();
-  const queryClient = useQueryClient();
-  return async (record) => {
-    await database.runTransaction((connection) => deleteRecord(connection, record, new Date().toISOString()));
-    refreshQueries(queryClient);
-  };
+  const runTransaction = useRunTransaction();
+  return (record) =>
+    runTransaction((connection) => deleteRecord(connection, record, new Date().toISOString()));
 }

@@ -7,7 +7,7 @@ import type { CalcSnapshot } from '@/domain/zakat/snapshot';
 import type { Database } from '@/platform/sqlite';
 import { useServices } from '@/state/services';
 
-import { refreshQueries } from './queryClient';
+import { useRunTransaction } from './transaction';
 
 function getBalancesQuery(database: Database): FetchQueryOptions<ZakatBalance[]> {
   return {
@@ -32,19 +32,11 @@ export function useFetchZakatBalances(): () => Promise<ZakatBalance[]> {
 }
 
 export function useSaveSnapshot(): (snapshot: CalcSnapshot) => Promise<void> {
-  const { database } = useServices();
-  const queryClient = useQueryClient();
-  return async (snapshot) => {
-    await database.runTransaction((connection) => upsertSnapshots(connection, [snapshot]));
-    refreshQueries(queryClient);
-  };
+  const runTransaction = useRunTransaction();
+  return (snapshot) => runTransaction((connection) => upsertSnapshots(connection, [snapshot]));
 }
 
 export function useDeleteSnapshot(): (id: string) => Promise<void> {
-  const { database } = useServices();
-  const queryClient = useQueryClient();
-  return async (id) => {
-    await database.runTransaction((connection) => deleteSnapshot(connection, id));
-    refreshQueries(queryClient);
-  };
+  const runTransaction = useRunTransaction();
+  return (id) => runTransaction((connection) => deleteSnapshot(connection, id));
 }
