@@ -7,7 +7,7 @@ import type { CryptoProvider } from '@/platform/cryptoProvider';
 import { BackupError } from './backupError';
 import { validateContents, type BackupContents } from './contents';
 import { createHeader, deriveVerifiedKey, parseHeader, type BackupHeader } from './header';
-import { parseJsonEntry, validateValue } from './validation';
+import { parseJsonEntry, positiveIntegerSchema, validateValue } from './validation';
 import {
   DATA_ENTRY_NAMES,
   readZipEntries,
@@ -18,7 +18,7 @@ import {
 
 const APP_SCHEMA_VERSION = 1;
 
-const versionSchema = v.object({ appSchemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
+const versionSchema = v.object({ appSchemaVersion: positiveIntegerSchema });
 const manifestSchema = v.object({
   ...versionSchema.entries,
   exportedAt: v.string(),

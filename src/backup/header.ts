@@ -5,7 +5,7 @@ import { encodeUtf8 } from '@/domain/bytes';
 import type { CryptoProvider } from '@/platform/cryptoProvider';
 
 import { BackupError } from './backupError';
-import { parseJsonEntry, validateValue } from './validation';
+import { parseJsonEntry, positiveIntegerSchema, validateValue } from './validation';
 
 const FORMAT = 'semai-backup';
 const FORMAT_VERSION = 1;
@@ -14,7 +14,6 @@ const MAX_ITERATION_COUNT = 2_000_000;
 const SALT_LENGTH = 16;
 const VERIFIER_ADDITIONAL_DATA = 'passwordVerifier';
 
-const positiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 const hexSchema = v.pipe(v.string(), v.regex(/^([0-9a-f]{2}){16,256}$/));
 
 const headerSchema = v.object({

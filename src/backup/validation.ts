@@ -4,6 +4,8 @@ import { decodeUtf8 } from '@/domain/bytes';
 
 import { BackupError } from './backupError';
 
+export const positiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+
 export function parseJsonEntry(bytes: Uint8Array, entryName: string): unknown {
   try {
     return JSON.parse(decodeUtf8(bytes));
