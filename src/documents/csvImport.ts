@@ -1,10 +1,10 @@
 import { insertRecords, listRecords } from '@/db/recordsRepository';
 import { BYTES_PER_MEGABYTE, decodeUtf8 } from '@/domain/bytes';
-import type { CsvError, CsvErrorCause } from '@/domain/csv/csvError';
+import type { CsvError } from '@/domain/csv/csvError';
 import { partitionDrafts } from '@/domain/csv/duplicates';
 import { findDateRange } from '@/domain/dates';
 import { createRecord, type RecordDraft } from '@/domain/record';
-import { parseRecordsCsv, type CsvOptions, type ParsedCsv } from '@/domain/recordsCsv';
+import { parseRecordsCsv, rejectFile, type CsvOptions, type ParsedCsv } from '@/domain/recordsCsv';
 import type { PickedFile } from '@/platform/fileSystem';
 import type { Services } from '@/platform/services';
 import type { Database } from '@/platform/sqlite';
@@ -18,10 +18,6 @@ const SPREADSHEET_SIGNATURES = [
 ];
 
 export type ImportPlan = { newDrafts: RecordDraft[]; duplicateDrafts: RecordDraft[]; errors: CsvError[] };
-
-function rejectFile(cause: CsvErrorCause): ParsedCsv {
-  return { records: [], errors: [{ line: 1, cause, value: '' }] };
-}
 
 async function parseCsvFile(file: PickedFile, options: CsvOptions): Promise<ParsedCsv> {
   if (file.size > MAX_CSV_MEGABYTES * BYTES_PER_MEGABYTE) return rejectFile('fileTooLarge');

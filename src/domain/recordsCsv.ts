@@ -2,7 +2,7 @@
 import { unparse } from 'papaparse';
 
 import { escapeCell } from './csv/cellText';
-import type { CsvError } from './csv/csvError';
+import type { CsvError, CsvErrorCause } from './csv/csvError';
 import { inferDateOrder, type DateOrder } from './csv/dateCell';
 import { findNamedCurrency, parseRecordRow, type RowOptions } from './csv/recordRow';
 import { getCell, readCsvTable } from './csv/table';
@@ -43,10 +43,13 @@ export function formatRecordsCsv(records: RecordDraft[], language: Language): st
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
 
+export function rejectFile(cause: CsvErrorCause): ParsedCsv {
+  return { records: [], errors: [{ line: 1, cause, value: '' }] };
+}
+
 export function parseRecordsCsv(text: string, options: CsvOptions): ParsedCsv {
   // NUL characters mean UTF-16 or binary content.
-  if (text.includes('\0'))
-    return { records: [], errors: [{ line: 1, cause: 'unsupportedEncoding', value: '' }] };
+  if (text.includes('\0')) return rejectFile('unsupportedEncoding');
 
   const table = readCsvTable(text, options.language);
   if ('cause' in table) return { records: [], errors: [table] };
