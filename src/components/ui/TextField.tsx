@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { Field, useInputFrameStyles, type FieldProps } from './Field';
-import { TextInput, type TextInputProps } from './TextInput';
+import { TextInput } from './TextInput';
 
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {

@@ -1,11 +1,9 @@
-import type { ReactNode, Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { TextInput as NativeTextInput, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { createStylesHook, useAppColorScheme, useColors } from '@/theme/theme';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/theme/typography';
-
-export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
 
 /** A bare input in the app's type and colours. Autofill is off, so that no autofill service stores the text. */
 export function TextInput({ style, ...props }: TextInputProps): ReactNode {
