@@ -36,7 +36,7 @@ function selectInitialSection({ errors, newDrafts, duplicateDrafts }: ImportPlan
 function PreviewRow({ item }: { item: RecordDraft | CsvError }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card accessible tabIndex={0} style={styles.row}>
+    <Card accessible style={styles.row}>
       {'cause' in item ? (
         <>
           <Text variant="bodyStrong" color="danger">

@@ -45,6 +45,8 @@ export function ListPage<Item>({
         ListEmptyComponent={emptyState}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        // Lets a hardware keyboard scroll rows that have no control.
+        tabIndex={0}
         contentContainerStyle={{ paddingBottom: footer ? 0 : paddingBottom }}
       />
       {footer && <Column style={[styles.footer, { paddingBottom }]}>{footer}</Column>}
